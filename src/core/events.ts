@@ -1,0 +1,35 @@
+export type Topic =
+  | 'meetings'
+  | 'notes'
+  | 'todos'
+  | 'attachments'
+  | 'calendars'
+  | 'settings'
+  | 'reminders'
+  | 'sync'
+  | 'backups';
+
+export type Job = 'sync' | 'import' | 'export' | 'backup' | 'restore';
+
+export type CoreEvent =
+  /** Sent once a transaction has committed. */
+  | { type: 'changed'; topics: Topic[] }
+  | { type: 'progress'; job: Job; done: number; total: number };
+
+export type Unsubscribe = () => void;
+
+export interface Emitter<Event> {
+  emit(event: Event): void;
+  subscribe(listener: (event: Event) => void): Unsubscribe;
+}
+
+export function createEmitter<Event>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    emit: (event) => listeners.forEach((listener) => listener(event)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
