@@ -1,0 +1,2 @@
+// A browser needs no polyfills, and the desktop's background process does the background work.
+export {};
