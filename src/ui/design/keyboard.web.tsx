@@ -1,0 +1,2 @@
+export { Fragment as KeyboardRoot } from 'react';
+export { View as AboveKeyboard, ScrollView as KeyboardScroll } from 'react-native';
