@@ -1,0 +1,1 @@
+export { connectWindow as connect } from '@/desktop/window/connection';
