@@ -1,7 +1,7 @@
 // Builds the desktop app: `host` (command and background process), `web` (the window), or both.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { DIST, ROOT } from '../bin/paths.mjs';
@@ -35,8 +35,7 @@ async function host() {
     },
     logLevel: 'warning',
   });
-  const icon = join(ROOT, 'assets/icon.png');
-  if (existsSync(icon)) copyFileSync(icon, join(outdir, 'icon.png'));
+  copyFileSync(join(ROOT, 'assets/desktop-icon.png'), join(outdir, 'icon.png'));
   writeFileSync(join(outdir, 'build.json'), JSON.stringify({ version, builtAt: Date.now() }));
 }
 

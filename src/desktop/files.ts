@@ -2,23 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, relative, sep } from 'node:path';
-import { AppError } from '@/core/errors';
 import type { FileStore, StoredFile } from '@/core/ports';
-
-/** The database, secrets and log lie beside these, out of reach. */
-const FOLDERS = ['attachments', 'staging', 'outbox'];
-
-/** Windows reads `\` and `:` as structure, and drops a trailing dot or space. */
-const isPlainSegment = (segment: string) => /^[^\\:\0]*[^\\:\0. ]$/.test(segment);
+import { segmentsOf } from '@/core/stored-name';
 
 /** Where a stored name lies on disk. */
-export function storedPath(home: string, name: string): string {
-  const segments = name.replace(/\/$/, '').split('/');
-  if (!FOLDERS.includes(segments[0] ?? '') || !segments.every(isPlainSegment)) {
-    throw new AppError('invalid', `"${name}" is not a file in the app's storage.`);
-  }
-  return join(home, ...segments);
-}
+export const storedPath = (home: string, name: string) => join(home, ...segmentsOf(name));
 
 /** For `.catch`: a missing file gives null, and any other failure stays one. */
 export function nullIfMissing(error: NodeJS.ErrnoException): null {

@@ -3,7 +3,7 @@ import { AppError, explainFullDisk, messageOf, type ErrorCode } from '@/core/err
 import type { CoreEvent } from '@/core/events';
 
 export const ROUTES = {
-  link: '/open/',
+  link: '/open',
   socket: '/host/socket',
   session: '/host/session',
   staging: '/host/staging',

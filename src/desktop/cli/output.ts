@@ -23,3 +23,9 @@ export async function withProgress<Result>(
     show('');
   }
 }
+
+/** An instant on this machine's clock, as `2027-01-06 09:30`. */
+export function localMinute(at: number): string {
+  const shifted = new Date(at - new Date(at).getTimezoneOffset() * 60_000);
+  return shifted.toISOString().slice(0, 16).replace('T', ' ');
+}

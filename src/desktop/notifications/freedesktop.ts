@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { once, type EventEmitter } from 'node:events';
 import { Message, sessionBus, type MessageBus } from '@jellybrick/dbus-next';
 import type { PlannedNotification } from '@/core/reminders/port';
 import { ICON } from '../build';
@@ -12,8 +12,11 @@ const ADD_MATCH = {
   path: '/org/freedesktop/DBus',
   member: 'AddMatch',
   signature: 's',
-  body: [`type='signal',sender='${NAME}',interface='${NAME}'`],
 };
+const SIGNALS = [
+  `type='signal',sender='${NAME}',interface='${NAME}'`,
+  `type='signal',sender='org.freedesktop.DBus',member='NameOwnerChanged',arg0='${NAME}'`,
+];
 const ANSWER_WITHIN_MS = 10_000;
 const UNTIL_DISMISSED = 0;
 const USUAL_TIME = -1;
@@ -23,12 +26,14 @@ const escapeMarkup = (text: string) =>
   text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 
 /** Linux notifications, over the session's D-Bus. */
-export function createFreedesktopDisplay(onChoice: OnChoice): Display {
+export function createFreedesktopDisplay(onChoice: OnChoice, onServiceChange: () => void): Display {
   /** Numbers start again with each server, so the server is part of what names one. */
   const shown = new Set<{ server?: string; number: number; notification: PlannedNotification }>();
   let connection: MessageBus | null = null;
 
   function hear({ interface: name, member, sender, body: [number, key] }: Message) {
+    // At login this process may be up before the desktop's notification service is.
+    if (member === 'NameOwnerChanged') onServiceChange();
     if (name !== NAME) return;
     for (const entry of shown) {
       if (entry.server !== sender || entry.number !== number) continue;
@@ -42,11 +47,13 @@ export function createFreedesktopDisplay(onChoice: OnChoice): Display {
   function connect(): MessageBus {
     const bus = sessionBus();
     bus.on('message', hear);
-    bus.on('error', () => {
+    (bus as EventEmitter).on('error', () => {
       if (connection === bus) connection = null;
       bus.disconnect();
     });
-    bus.call(new Message(ADD_MATCH)).catch(() => undefined);
+    for (const rule of SIGNALS) {
+      bus.call(new Message({ ...ADD_MATCH, body: [rule] })).catch(() => undefined);
+    }
     return bus;
   }
 

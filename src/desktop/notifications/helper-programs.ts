@@ -51,22 +51,17 @@ function windowsHelper(): Helper {
 export function createHelperDisplay(system: 'darwin' | 'win32', onChoice: OnChoice): Display {
   const helper = system === 'darwin' ? macHelper() : windowsHelper();
   const shown = new Set<string>();
-  let wasRefused = false;
 
   return {
     // Neither helper can be asked beforehand.
-    isAvailable: async () => !wasRefused,
+    isAvailable: async () => true,
 
     show: (notification) =>
       new Promise((resolve, reject) => {
-        wasRefused = false;
         shown.add(notification.id);
         setTimeout(resolve, REFUSED_WITHIN_MS);
         helper.notify(notification, (error, response, metadata) => {
-          if (error instanceof Error) {
-            wasRefused = true;
-            return reject(error);
-          }
+          if (error instanceof Error) return reject(error);
           const pressed = metadata?.activationValue ?? metadata?.activationType;
           const button = buttonsOf(notification).find(({ label }) => label === pressed);
           if (button || response === 'activate') onChoice(notification, button?.choice ?? 'open');

@@ -33,7 +33,9 @@ export async function runProcess(home: string, port?: number): Promise<ProcessRe
       return core.api.setNothingToNote({ meetingIds, value: true });
     });
   const onDue = () => attempt('Showing reminders', () => core.reconcileReminders());
-  const notifier = createNotifier(await openDisplay(onChoice), onDue);
+  const onServiceChange = () =>
+    attempt('Checking notifications', () => core.api.requestNotifications({ what: 'permission' }));
+  const notifier = createNotifier(await openDisplay(onChoice, onServiceChange), onDue);
   const { core, calendars, files, close } = await openCore(home, notifier);
 
   let isStopping = false;

@@ -40,7 +40,8 @@ export function createAccess(port: number, keys: { windowKey: string; commandKey
       for (const [ticket, link] of links) if (link.expiresAt < Date.now()) links.delete(ticket);
       const ticket = newKey();
       links.set(ticket, { path, expiresAt: Date.now() + LINK_LIFETIME_MS });
-      return origin + ROUTES.link + ticket;
+      // In the query, since Chromium remembers an app window's size by its path.
+      return `${origin}${ROUTES.link}?ticket=${ticket}`;
     },
 
     /** The screen that a link leads to, the first time that it is used. */

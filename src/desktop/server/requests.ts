@@ -56,8 +56,8 @@ export function createRequestListener(options: Options): RequestListener {
       if (!access.isSigned(name, searchParams.get('signature') ?? '')) throw refused();
       return sendStoredFile(files, name, response);
     }
-    if (pathname.startsWith(ROUTES.link)) {
-      return serveLink(pathname.slice(ROUTES.link.length), response, access);
+    if (pathname === ROUTES.link) {
+      return serveLink(searchParams.get('ticket') ?? '', response, access);
     }
     if (request.method === 'GET' && pathname !== ROUTES.session) return serveApp(request, response);
 
