@@ -28,7 +28,7 @@ export const messageOf = (error: unknown): string =>
 export const hasCode = (error: unknown, code: ErrorCode): error is AppError =>
   error instanceof AppError && error.code === code;
 
-const FULL_DISK = /disk is full|ENOSPC|EDQUOT|no space left|enough space/i;
+const FULL_DISK = /disk is full|ENOSPC|EDQUOT|no space left|enough space|out of space/i;
 
 /** SQLite, Node and the phones each word a full disk differently; users get one message. */
 export function explainFullDisk(error: unknown): unknown {

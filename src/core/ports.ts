@@ -1,4 +1,5 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import type { BillingService } from './billing/service';
 import type { CalendarPort } from './calendar/port';
 import type { Notifier } from './reminders/port';
 import type { Instant } from './time';
@@ -13,6 +14,8 @@ export interface Host {
   notifier: Notifier | null;
   files: FileStore;
   secrets: SecretStore;
+  /** A real store. Without one, subscribing takes no payment. */
+  billing?: BillingService;
   randomBytes(length: number): Uint8Array;
   /** Hears of failures in work that no caller is waiting for. */
   reportError(context: string, error: unknown): void;

@@ -46,7 +46,7 @@ export interface CalendarEvent extends Span {
 
 export interface CalendarRead {
   events: CalendarEvent[];
-  /** Events that could not be read. Their meetings are left as they were. */
+  /** What could not be read, whose meetings are left as they were: all of them, if the id is null. */
   skipped: { seriesId: string | null; reason: string }[];
 }
 
