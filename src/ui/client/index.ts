@@ -4,3 +4,5 @@ export { useOpenMeeting, useOpenMeetingId } from './navigation';
 export { useNow } from './now';
 export { useJobProgress } from './progress';
 export { useApiQuery, type Input, type Output } from './query';
+export { useCanWrite } from './access';
+export { useSettings } from './settings';

@@ -5,7 +5,14 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button } from './button';
 import { clockOptions } from './clock-options';
 import { useFieldStyles } from './field';
-import { formatDate, formatTime, instantOf, localClock, localDate } from './format';
+import {
+  formatClock,
+  formatDate,
+  instantOf,
+  instantOfClock,
+  localClock,
+  localDate,
+} from './format';
 import { IconButton } from './icon-button';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -21,16 +28,9 @@ export interface DateInputProps {
   invalid: boolean;
 }
 
-// Any day without a clock change serves to show a time.
-const A_PLAIN_DAY = '2001-01-15';
-
 const MODES = {
   date: { parse: (date: string) => instantOf(date), print: localDate, show: formatDate },
-  time: {
-    parse: (clock: string) => instantOf(A_PLAIN_DAY, clock),
-    print: localClock,
-    show: (clock: string) => formatTime(instantOf(A_PLAIN_DAY, clock)),
-  },
+  time: { parse: instantOfClock, print: localClock, show: formatClock },
 };
 
 /** A box that opens the system's picker: a dialog on Android, and in a sheet on iOS. */

@@ -7,7 +7,6 @@ const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Building a formatter takes milliseconds on Android, so each is built once.
@@ -49,7 +48,10 @@ export const addDays = (date: PlainDate, days: number): PlainDate =>
 
 export const formatTime = (at: Instant): string => format('time', at);
 
-export const formatMonth = (at: Instant): string => format('month', at);
+/** An HH:mm time, placed on a day without a clock change. */
+export const instantOfClock = (clock: string): Instant => instantOf('2001-01-15', clock);
+
+export const formatClock = (clock: string): string => formatTime(instantOfClock(clock));
 
 /** "Today", "Tomorrow", "Yesterday", "Fri, Jan 8", or with its year outside this one. */
 export function formatDate(date: PlainDate, now: Instant = Date.now()): string {

@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './touchable';
 export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   detail?: string;
+  /** Stands in place of the detail. */
+  error?: string;
   /** The present setting, shown at the end of the row. */
   value?: string;
   icon?: Glyph;
@@ -20,7 +22,17 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   tone?: 'action' | 'danger';
 }
 
-export function Row({ label, detail, value, icon, leading, trailing, tone, ...props }: RowProps) {
+export function Row({
+  label,
+  detail,
+  error,
+  value,
+  icon,
+  leading,
+  trailing,
+  tone,
+  ...props
+}: RowProps) {
   const styles = useStyles();
   const toneColor = tone && (tone === 'danger' ? 'danger' : 'pen');
   const content = (
@@ -28,9 +40,13 @@ export function Row({ label, detail, value, icon, leading, trailing, tone, ...pr
       {icon ? <Icon icon={icon} color={toneColor} /> : leading}
       <View style={styles.words}>
         <Text color={toneColor}>{label}</Text>
-        {!!detail && (
-          <Text variant="detail" color="inkSoft">
-            {detail}
+        {!!(error ?? detail) && (
+          <Text
+            variant="detail"
+            color={error ? 'danger' : 'inkSoft'}
+            role={error ? 'alert' : undefined}
+          >
+            {error ?? detail}
           </Text>
         )}
       </View>

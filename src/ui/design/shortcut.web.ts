@@ -26,13 +26,10 @@ function matches(event: KeyboardEvent, keys: string, whileTyping?: boolean): boo
   const [mod, alt, shift] = ['mod', 'alt', 'shift'].map((name) => parts.includes(name));
   const isTyping = (event.target as Element).matches('input, textarea, select');
   if (isTyping && !(whileTyping ?? (mod || alt))) return false;
-  // Option turns a Mac's letters into other characters, and layouts differ on Shift for symbols.
-  const isKey =
-    event.key.toLowerCase() === key.toLowerCase() ||
-    (!!alt && event.code === `Key${key.toUpperCase()}`);
-  const isSymbol = /^\W$/.test(key);
+  // Keyboard layouts differ on which symbols and digits need Shift.
+  const isSymbol = /^[^a-z]$/i.test(key);
   return (
-    isKey &&
+    event.key.toLowerCase() === key.toLowerCase() &&
     (isMac ? event.metaKey : event.ctrlKey) === mod &&
     !(isMac ? event.ctrlKey : event.metaKey) &&
     event.altKey === alt &&

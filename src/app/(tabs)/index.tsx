@@ -1,0 +1,1 @@
+export { MeetingsRoute as default } from '@/ui/shell/tab-routes';

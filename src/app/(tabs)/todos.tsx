@@ -1,0 +1,1 @@
+export { TodosRoute as default } from '@/ui/shell/tab-routes';

@@ -1,0 +1,1 @@
+export { AddMeetingScreen as default } from '@/ui/add-meeting/add-meeting-screen';
