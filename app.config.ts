@@ -61,7 +61,8 @@ const config: ExpoConfig = {
     // Listed first, so that it has the last word.
     './plugins/trim-capabilities',
     './plugins/exclude-from-icloud-backup',
-    'expo-router',
+    // One bundle: a desktop window must go on working while its background process is away.
+    ['expo-router', { asyncRoutes: false }],
     'expo-background-task',
     [
       'expo-calendar',

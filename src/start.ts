@@ -1,1 +1,2 @@
 import './phone/polyfills';
+import './phone/tasks';

@@ -1,6 +1,7 @@
 import { EntityTypes, getCalendars, type ExpoCalendar } from 'expo-calendar';
 import type { CalendarPort } from '@/core/calendar/port';
 import { AppError } from '@/core/errors';
+import type { Span } from '@/core/time';
 import { readEvents } from './events';
 import { permission, requestPermission } from './permission';
 
@@ -10,6 +11,17 @@ const isReadable = ({ isVisible, isSynced }: ExpoCalendar) =>
 
 // Without the type, iOS also demands access to Reminders.
 const readableCalendars = async () => (await getCalendars(EntityTypes.EVENT)).filter(isReadable);
+
+async function readCalendar(calendarId: string, window: Span) {
+  const calendar = (await readableCalendars()).find(({ id }) => id === calendarId);
+  if (!calendar) {
+    throw new AppError('unavailable', 'This calendar is hidden, or no longer on this device.');
+  }
+  return readEvents(calendar, window);
+}
+
+/** Reads take turns: on Android they share one date formatter, which mixes up parallel calls. */
+let lastRead: Promise<unknown> = Promise.resolve();
 
 export const calendars: CalendarPort = {
   permission,
@@ -24,11 +36,9 @@ export const calendars: CalendarPort = {
       removable: false,
     })),
 
-  async read(calendarId, window) {
-    const calendar = (await readableCalendars()).find(({ id }) => id === calendarId);
-    if (!calendar) {
-      throw new AppError('unavailable', 'This calendar is hidden, or no longer on this device.');
-    }
-    return readEvents(calendar, window);
+  read(calendarId, window) {
+    const result = lastRead.then(() => readCalendar(calendarId, window));
+    lastRead = result.catch(() => {});
+    return result;
   },
 };
