@@ -1,0 +1,1 @@
+export { CalendarPickerScreen as default } from '@/ui/calendars/calendar-picker-screen';
