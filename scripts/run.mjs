@@ -47,6 +47,7 @@ function buildIfStale() {
 
 const tasks = {
   build,
+  'which-node': () => console.log(process.execPath),
   prepare: buildIfStale,
   start(args) {
     buildIfStale();

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { homedir } from 'node:os';
+import { parse } from 'node:path';
 import { AppError } from '@/core/errors';
 import { COMMAND_SCRIPT, installedBuild, isNewer } from '../build';
 import { logPath } from '../log';
@@ -23,7 +23,8 @@ export async function stopProcess(running: RunningProcess) {
 /** Settles once a process of the installed build answers, which may be one that won a race. */
 export async function startInBackground(home: string) {
   const child = spawn(process.execPath, [COMMAND_SCRIPT, 'serve', '--background'], {
-    cwd: homedir(),
+    // Not the caller's folder, which this process would keep from being unmounted or deleted.
+    cwd: parse(home).root,
     env: { ...process.env, MEETING_NOTES_HOME: home },
     detached: true,
     windowsHide: true,
