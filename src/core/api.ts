@@ -1,6 +1,7 @@
 import { billingApi } from './billing/api';
 import type { BillingService } from './billing/service';
 import { calendarApi } from './calendar/api';
+import { loginItemApi } from './login-item/api';
 import { meetingsApi } from './meetings/api';
 import { mutesApi } from './mutes/api';
 import { notesApi } from './notes/api';
@@ -30,6 +31,7 @@ export function createApi(store: Store, host: Host, { billing, refresh, reconcil
     ...mutesApi(store),
     ...settingsApi(store),
     ...billingApi(store, billing),
+    ...loginItemApi(store, host.loginItem),
 
     /** What this device allows. `notifications` is null in a command with no process running. */
     getStatus: async () => ({

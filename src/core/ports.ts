@@ -1,6 +1,7 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import type { BillingService } from './billing/service';
 import type { CalendarPort } from './calendar/port';
+import type { LoginItem } from './login-item/port';
 import type { Notifier } from './reminders/port';
 import type { Instant } from './time';
 
@@ -16,6 +17,8 @@ export interface Host {
   secrets: SecretStore;
   /** A real store. Without one, subscribing takes no payment. */
   billing?: BillingService;
+  /** Desktop only. */
+  loginItem?: LoginItem;
   randomBytes(length: number): Uint8Array;
   /** Hears of failures in work that no caller is waiting for. */
   reportError(context: string, error: unknown): void;

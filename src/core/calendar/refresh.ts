@@ -41,6 +41,8 @@ export async function refreshCalendars(
     });
   }
 
-  const watched = listCalendars(store).filter(({ enabled }) => enabled);
+  const watched = listCalendars(store).filter(
+    ({ id, enabled }) => enabled && listed.some((calendar) => calendar.id === id),
+  );
   await Promise.all(watched.map(refresh));
 }

@@ -1,6 +1,6 @@
 import { at, event, openTestCore, START } from '@test/core';
 import { sql } from 'drizzle-orm';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY, HOUR } from '../time';
 import { fold } from './fold';
@@ -92,7 +92,7 @@ test('pages newest first without losing meetings that start together', async () 
 test('the index never drifts from the rows, whatever is edited, moved or deleted', async () => {
   const app = await openTestCore();
   const phrase = fc.string({ unit: fc.constantFrom(...'abÉe 预"%'), maxLength: 12 });
-  const steps = fc.sample(
+  const steps = await fc.sample(
     fc.record({ n: fc.nat(3), action: fc.nat(3), text: phrase, query: phrase, hour: fc.nat(3) }),
     { seed: 7, numRuns: 150 },
   );
@@ -122,8 +122,8 @@ test('the index never drifts from the rows, whatever is edited, moved or deleted
   );
 });
 
-test('highlighting keeps the text whole', () => {
-  fc.assert(
+test('highlighting keeps the text whole', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), fc.nat(5), (text, from) => {
       const runs = highlight(text, [fold(text).slice(from, from + 2) || 'a']);
       expect(runs.map((run) => run.text).join('')).toBe(text);
