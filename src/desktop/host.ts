@@ -6,6 +6,7 @@ import { createDesktopCalendars } from './calendars';
 import { openDatabase } from './database';
 import { createFileStore } from './files';
 import { createLog } from './log';
+import { createLoginItem } from './login-item';
 import { createSecretStore } from './secrets';
 
 const clock: Clock = { now: () => Date.now(), zone: () => 'system' };
@@ -23,6 +24,7 @@ export async function openCore(home: string, notifier: Notifier | null) {
     notifier,
     files,
     secrets,
+    loginItem: createLoginItem(home),
     randomBytes: (length) => new Uint8Array(randomBytes(length)),
     reportError: createLog(home),
   });

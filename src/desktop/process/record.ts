@@ -7,6 +7,8 @@ export interface ProcessRecord {
   pid: number;
   port: number;
   build: Build;
+  /** The Node and the script that it runs. */
+  program: string[];
   /** The command line's credential, new with each start. */
   commandKey: string;
   /** The windows' credential, kept so that an open window reconnects after a restart. */

@@ -58,6 +58,11 @@ export async function runProcess(home: string, port?: number): Promise<ProcessRe
   const refresh = () => attempt('Reading calendars', () => core.api.refreshCalendars());
   attempt('Starting', () => core.start());
   calendars.watch(refresh);
+  if (String(server.previous?.program) !== String(server.record.program)) {
+    attempt('Pointing the login item at this installation', async () => {
+      if (await core.api.getStartAtLogin()) await core.api.setStartAtLogin({ enabled: true });
+    });
+  }
   repeat(REFRESH_EVERY_MS, () => {
     rereadTimeZone();
     refresh();

@@ -2,7 +2,7 @@ import type { Core } from '@/core/core';
 import { AppError } from '@/core/errors';
 import type { FileStore } from '@/core/ports';
 import { steerWindow } from '../browser/steer';
-import { installedBuild, WEB_FOLDER } from '../build';
+import { COMMAND_SCRIPT, installedBuild, WEB_FOLDER } from '../build';
 import type { Log } from '../log';
 import { readRecord, writeRecord } from '../process/record';
 import type { ProcessControl } from '../protocol';
@@ -35,6 +35,7 @@ export async function startServer({ home, port: asked, core, files, log, stop }:
     pid: process.pid,
     port,
     build: installedBuild(),
+    program: [process.execPath, COMMAND_SCRIPT],
     windowKey,
     commandKey: newKey(),
   };
@@ -53,5 +54,5 @@ export async function startServer({ home, port: asked, core, files, log, stop }:
   server.on('request', createRequestListener({ access, files, build, webFolder: WEB_FOLDER, log }));
   server.on('upgrade', sockets.upgrade);
   writeRecord(home, record);
-  return { control, record, close: () => void server.close() };
+  return { control, record, previous, close: () => void server.close() };
 }

@@ -10,6 +10,7 @@ async function readAll(api: Api): Promise<Record<string, unknown>> {
   const access = await api.getAccess();
   return {
     ...settings,
+    startAtLogin: await api.getStartAtLogin(),
     trialStartAt: isoOf(access.trialStartAt),
     entitlementActive: access.entitlementActive,
     entitlementExpiresAt: isoOf(access.entitlementExpiresAt),
@@ -32,6 +33,8 @@ async function config(api: Api, key?: string, text?: string) {
     throw new AppError('invalid', `"${key}" is not a setting. There are: ${known}.`);
   } else if (text === undefined) {
     console.log(String(all[key]));
+  } else if (key === 'startAtLogin') {
+    await api.setStartAtLogin({ enabled: valueOf(text) as boolean });
   } else {
     await api.updateSettings({ [key]: valueOf(text) });
   }
