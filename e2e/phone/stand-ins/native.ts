@@ -2,11 +2,12 @@ import { Platform } from 'react-native';
 
 export const isIos = Platform.OS === 'ios';
 
-const modules = new Map();
+// The preset would pass for Expo Go, in which the app does not run.
+const modules = new Map([['ExpoGo', null]]);
 const loader = require('expo-modules-core');
 for (const method of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const original = loader[method];
-  loader[method] = (name) => modules.get(name) ?? original(name);
+  loader[method] = (name) => (modules.has(name) ? modules.get(name) : original(name));
 }
 
 /** Replaces only the native half of an Expo module, so that its own JavaScript still runs. */

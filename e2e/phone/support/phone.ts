@@ -1,5 +1,9 @@
-import { act, configure, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, configure, render, userEvent } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { getRouteInfoFromState } from 'expo-router/build/global-state/getRouteInfoFromState';
+import { navigationRef } from 'expo-router/build/global-state/navigationRef';
+import { createElement } from 'react';
 import { AppState } from 'react-native';
 import { calendar } from '../stand-ins/calendar';
 import { isIos } from '../stand-ins/native';
@@ -18,7 +22,7 @@ configure({ asyncUtilTimeout: 5000 });
 
 export const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
-let router;
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 /** Loads the bundle as the system does, for the screens or for a background task. */
 const loadBundle = () => require('@/start');
@@ -63,16 +67,17 @@ export const phone = {
     await endApp();
   },
 
-  async launch(initialUrl = '/') {
+  async launch(location = '/') {
     loadBundle();
     setAppState('active');
-    router = await renderRouter('./src/app', { initialUrl });
-    app.unmount = router.unmount;
+    // Not renderRouter, which would start the clock anew and drop the timers of a running core.
+    const routes = { context: getMockContext('./src/app'), location };
+    app.unmount = (await render(createElement(ExpoRoot, routes))).unmount;
     await settle();
   },
 
   get path() {
-    return router.getPathname();
+    return getRouteInfoFromState(navigationRef.getRootState()).pathname;
   },
 
   async background() {

@@ -24,7 +24,10 @@ export async function endApp() {
   await app.unmount?.();
   app.unmount = null;
   await nextTurn();
+  // Clearing the timers also winds the clock back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   endProcess();
   globalThis.forgetAppModules();
   isEnding = false;

@@ -26,7 +26,7 @@ for (const name of [
 delete Intl.DateTimeFormat.prototype.formatRange;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: START, doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.useFakeTimers({ now: START, doNotFake: ['nextTick', 'queueMicrotask', 'Intl'] });
 });
 
 afterEach(async () => {
