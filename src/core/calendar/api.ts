@@ -2,18 +2,9 @@ import * as v from 'valibot';
 import { AppError } from '../errors';
 import { call, Id } from '../input';
 import type { Store } from '../store';
+import { NewSourceInput } from './new-source';
 import type { CalendarPort } from './port';
 import { listCalendars, updateCalendar } from './watched';
-
-const Text = v.pipe(v.string(), v.maxLength(4000));
-
-export const NewSourceInput = v.object({
-  source: v.pipe(Text, v.trim(), v.nonEmpty('Enter a file, a folder or an address.')),
-  fileName: v.optional(Text),
-  me: v.optional(v.pipe(Text, v.trim(), v.includes('@', 'Enter your e-mail address.'))),
-  username: v.optional(Text),
-  password: v.optional(Text),
-});
 
 export function calendarApi(store: Store, port: CalendarPort, refresh: () => Promise<void>) {
   function sources() {
