@@ -18,7 +18,7 @@ function idOf({ kind, address, login, title, sample = [] }: Found, known: Source
   const earlierCopy = known.find(
     (other) => other.title === title && other.sample?.some((each) => sample.includes(each)),
   );
-  const identity = JSON.stringify([kind, address, login?.url, login?.username]);
+  const identity = JSON.stringify([kind, address, login?.url, login?.username, sample]);
   return earlierCopy?.id ?? hash('sha256', identity).slice(0, 8);
 }
 

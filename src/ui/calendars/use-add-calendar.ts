@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import * as v from 'valibot';
-import { NewSourceInput } from '@/core/calendar/api';
+import { NewSourceInput } from '@/core/calendar/new-source';
 import type { CalendarInfo, NewSource } from '@/core/calendar/port';
 import { messageOf } from '@/core/errors';
 import { useApi, useConnection } from '@/ui/client';

@@ -1,26 +1,44 @@
 import { FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
 
-const AREAS = ['Europe', 'America', 'Asia', 'Australia', 'Africa', 'Pacific', 'Atlantic', 'Indian'];
+const AREAS = 'Europe America Asia Australia Africa Pacific Atlantic Indian US Canada'.split(' ');
 const OFFSET = /^\(?(?:UTC|GMT)\s*(?:([+-])(\d\d?)(?:[:.]?(\d\d))?)?\)?\s*(.*)$/is;
-
-/** Intl also takes abbreviations, and reads BST as Bangladesh, so only these pass. */
-const ABBREVIATIONS: Record<string, string> = {
-  ...{ est: 'eastern', edt: 'eastern', cdt: 'central', mdt: 'mountain' },
-  ...{ pst: 'pacific', pdt: 'pacific', cest: 'w. europe', cet: 'w. europe' },
-};
 
 /** `Eastern Standard Time`, `Eastern Daylight Time` and `Eastern Time (US & Canada)` are one zone. */
 const stemOf = (name: string) =>
   name
     .toLowerCase()
-    .replace(/ (standard |daylight |summer )?time\b| \(us (&|and) canada\)| \d$/g, '');
+    .replace(/ (standard |daylight |summer )?time\b| \((us (&|and) )?canada\)|(?<!zone) \d$/g, '');
 
-const windowsZones = new Map(
-  WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === '001').map(
+const windowsZones = new Map<string, string>([
+  ...WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === '001').map(
     ({ windowsName, iana }) => [stemOf(windowsName), iana[0]] as const,
   ),
-);
+  ...Object.entries({
+    // Changed or added since the package's table was made.
+    'central asia': 'Asia/Bishkek',
+    'mountain (mexico)': 'America/Mazatlan',
+    alberta: 'America/Edmonton',
+    'british columbia': 'America/Vancouver',
+    manitoba: 'America/Winnipeg',
+    // Display names that mention no city of the IANA database.
+    brasilia: 'America/Sao_Paulo',
+    'indiana (east)': 'America/Indiana/Indianapolis',
+    'west central africa': 'Africa/Lagos',
+  }),
+]);
+
+/** Intl takes other abbreviations too, but reads BST as Bangladesh. */
+const ABBREVIATIONS = new Map([
+  ['est', 'eastern'],
+  ['edt', 'eastern'],
+  ['cdt', 'central'],
+  ['mdt', 'mountain'],
+  ['pst', 'pacific'],
+  ['pdt', 'pacific'],
+  ['cet', 'w. europe'],
+  ['cest', 'w. europe'],
+]);
 
 export function ianaZone(name: string | undefined): Zone | null {
   const zone = name ? IANAZone.create(name) : null;
@@ -28,10 +46,8 @@ export function ianaZone(name: string | undefined): Zone | null {
 }
 
 function windowsZone(name: string): Zone | null {
-  // The digit in `Russia Time Zone 3` is part of the name; in `GMT Standard Time 1` it is not.
-  const russian = WINDOWS_TO_IANA_MAP.find(({ windowsName }) => windowsName === name)?.iana[0];
   const stem = stemOf(name);
-  return ianaZone(russian ?? windowsZones.get(ABBREVIATIONS[stem] ?? stem));
+  return ianaZone(windowsZones.get(ABBREVIATIONS.get(stem) ?? stem));
 }
 
 /** `/mozilla.org/20050126_1/America/New_York` and its like. */
@@ -68,7 +84,11 @@ function displayedZone(name: string): Zone | null {
   const fixed = FixedOffsetZone.instance(offset);
   if (!places || /^coordinated universal/i.test(places)) return fixed;
 
-  const named = zonesOfPlaces(places).find((zone) => offsetsOf(zone).includes(offset));
+  const candidates = zonesOfPlaces(places);
+  const within = (minutes: number) =>
+    candidates.find((zone) => Math.abs(Math.min(...offsetsOf(zone)) - offset) <= minutes);
+  // An old label still shows the offset from before its country changed it.
+  const named = within(0) ?? within(60);
   if (named) return named;
   // The offset alone will do only where nobody who has it changes their clocks.
   const isAmbiguous = [...windowsZones.values()].some((each) => {
