@@ -52,8 +52,6 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CALENDAR',
-      'com.google.android.c2dm.permission.RECEIVE',
-      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
