@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ManualMeeting } from '@/core/meetings/rules';
 import { MINUTE, type Instant, type Span } from '@/core/time';
-import { instantOf, localClock, localDate } from '@/ui/design/format';
+import { instantOf, localClock, localDate } from '@/ui/design/local-time';
 
 const HALF_HOUR = 30 * MINUTE;
 

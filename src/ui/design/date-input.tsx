@@ -5,15 +5,9 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button } from './button';
 import { clockOptions } from './clock-options';
 import { useFieldStyles } from './field';
-import {
-  formatClock,
-  formatDate,
-  instantOf,
-  instantOfClock,
-  localClock,
-  localDate,
-} from './format';
+import { formatClock, formatDate } from './format';
 import { IconButton } from './icon-button';
+import { instantOf, instantOfClock, localClock, localDate } from './local-time';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { useColors } from './theme';

@@ -1,7 +1,6 @@
-import type { Instant, PlainDate, Span } from '@/core/time';
+import { DAY, type Instant, type PlainDate, type Span } from '@/core/time';
 import { clockOptions } from './clock-options';
-
-const DAY_MS = 86_400_000;
+import { instantOf, instantOfClock, localDate } from './local-time';
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -25,38 +24,14 @@ function format(style: keyof typeof STYLES, at: Instant): string {
 /** A formatter keeps the zone and clock that it was built with, so drop them when those may change. */
 export const resetFormatters = (): void => formatters.clear();
 
-const pad = (value: number, length = 2) => String(value).padStart(length, '0');
-
-/** The day of an instant, in the device's zone. */
-export function localDate(at: Instant): PlainDate {
-  const date = new Date(at);
-  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
-}
-
-/** The time of an instant as HH:mm, in the device's zone. */
-export function localClock(at: Instant): string {
-  const date = new Date(at);
-  return `${pad(date.getHours())}:${pad(date.getMinutes())}`;
-}
-
-/** The instant of a day and an HH:mm time, in the device's zone. */
-export const instantOf = (date: PlainDate, clock = '12:00'): Instant =>
-  new Date(`${date}T${clock}`).getTime();
-
-export const addDays = (date: PlainDate, days: number): PlainDate =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
-
 export const formatTime = (at: Instant): string => format('time', at);
-
-/** An HH:mm time, placed on a day without a clock change. */
-export const instantOfClock = (clock: string): Instant => instantOf('2001-01-15', clock);
 
 export const formatClock = (clock: string): string => formatTime(instantOfClock(clock));
 
 /** "Today", "Tomorrow", "Yesterday", "Fri, Jan 8", or with its year outside this one. */
 export function formatDate(date: PlainDate, now: Instant = Date.now()): string {
   const today = localDate(now);
-  const daysAway = (Date.parse(date) - Date.parse(today)) / DAY_MS;
+  const daysAway = (Date.parse(date) - Date.parse(today)) / DAY;
   const isNear = date.slice(0, 4) === today.slice(0, 4) || Math.abs(daysAway) < 30;
   return (
     ['Yesterday', 'Today', 'Tomorrow'][daysAway + 1] ??
@@ -74,7 +49,7 @@ export const formatTimeRange = ({ startAt, endAt }: Span): string =>
 
 /** "Today, 9:00 AM – 9:30 AM". The end's day is named when it is a day or more away. */
 export function formatSpan({ startAt, endAt }: Span, now?: Instant): string {
-  const end = endAt - startAt < DAY_MS ? formatTime(endAt) : formatDayAndTime(endAt, now);
+  const end = endAt - startAt < DAY ? formatTime(endAt) : formatDayAndTime(endAt, now);
   return `${formatDayAndTime(startAt, now)} – ${end}`;
 }
 

@@ -9,6 +9,7 @@ export * from './format';
 export { Icon, type Glyph } from './icon';
 export { IconButton } from './icon-button';
 export { AboveKeyboard, KeyboardScroll } from './keyboard';
+export * from './local-time';
 export { Menu, type MenuItem } from './menu';
 export { ProgressBar } from './progress-bar';
 export { Row } from './row';

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState, type KeyboardEvent, type ReactNode, type RefObject } from 'react';
+import { useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { IconButton } from './icon-button';
@@ -25,7 +25,7 @@ interface MenuProps {
   icon?: Glyph;
   items: (MenuItem | false | null | undefined)[];
   /** Draws another trigger than the icon button. Give it the `ref`, which places the menu. */
-  trigger?: (props: { ref: RefObject<TouchableRef | null>; onPress(): void }) => ReactNode;
+  trigger?: (props: { ref: Ref<TouchableRef>; onPress(): void }) => ReactNode;
 }
 
 const MENU_WIDTH = 264;
@@ -44,7 +44,7 @@ export function Menu({ label, icon = Ellipsis, items, trigger }: MenuProps) {
   const styles = useStyles();
   const isWide = useIsWide();
   const screen = useWindowDimensions();
-  const button = useRef<TouchableRef>(null);
+  const [button, setButton] = useState<TouchableRef | null>(null);
   const [chosen, setChosen] = useState<MenuItem | null>(null);
   const [visible, setVisible] = useState(false);
   const [anchor, setAnchor] = useState<{ right: number; bottom: number } | null>(null);
@@ -53,7 +53,7 @@ export function Menu({ label, icon = Ellipsis, items, trigger }: MenuProps) {
   function open() {
     setChosen(null);
     setVisible(true);
-    button.current?.measureInWindow((x, y, width, height) =>
+    button?.measureInWindow((x, y, width, height) =>
       setAnchor({ right: x + width, bottom: y + height }),
     );
   }
@@ -87,9 +87,15 @@ export function Menu({ label, icon = Ellipsis, items, trigger }: MenuProps) {
   return (
     <>
       {trigger ? (
-        trigger({ ref: button, onPress: open })
+        trigger({ ref: setButton, onPress: open })
       ) : (
-        <IconButton ref={button} icon={icon} label={label} aria-expanded={visible} onPress={open} />
+        <IconButton
+          ref={setButton}
+          icon={icon}
+          label={label}
+          aria-expanded={visible}
+          onPress={open}
+        />
       )}
       {isWide ? (
         <Overlay {...overlay} label={label} dim={false}>

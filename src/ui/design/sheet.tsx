@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Overlay, type OverlayProps } from './overlay';
+import { Rise } from './rise';
 import { Text } from './text';
 import { makeStyles, useIsWide } from './theme';
 import { radius, SHADOW, space } from './tokens';
@@ -21,6 +22,7 @@ export function Sheet({ title, footer, padded = true, children, ...overlay }: Sh
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const [Panel] = useState(() => (isWide || Platform.OS === 'web' ? View : Rise));
   return (
     <Overlay
       {...overlay}
@@ -28,7 +30,7 @@ export function Sheet({ title, footer, padded = true, children, ...overlay }: Sh
       dim
       style={[isWide ? styles.centre : styles.bottom, { paddingTop: insets.top + space.xl }]}
     >
-      <View style={[styles.panel, isWide ? styles.dialog : { paddingBottom: insets.bottom }]}>
+      <Panel style={[styles.panel, isWide ? styles.dialog : { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Text variant="heading" aria-level={2} numberOfLines={3} style={styles.title}>
             {title}
@@ -44,7 +46,7 @@ export function Sheet({ title, footer, padded = true, children, ...overlay }: Sh
           {children}
         </ScrollView>
         {!!footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </Panel>
     </Overlay>
   );
 }

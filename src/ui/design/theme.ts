@@ -1,7 +1,13 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { darkColors, lightColors, WIDE, type Colors } from './tokens';
 
-export const useIsDark = (): boolean => useColorScheme() === 'dark';
+// One listener for all: on the web, useColorScheme adds one for each piece of text, and misses a
+// change that comes while a screen mounts.
+export const useIsDark: () => boolean = create<boolean>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) => set(colorScheme === 'dark'));
+  return Appearance.getColorScheme() === 'dark';
+});
 
 export const useColors = (): Colors => (useIsDark() ? darkColors : lightColors);
 

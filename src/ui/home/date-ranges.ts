@@ -1,5 +1,5 @@
 import type { PlainDate } from '@/core/time';
-import { addDays } from '@/ui/design/format';
+import { addDays } from '@/ui/design/local-time';
 
 /** The usual ranges. `firstWeekday` counts from 1 for Sunday, as expo-localization does. */
 export function dateRanges(today: PlainDate, firstWeekday: number) {

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { usePathname } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,7 +57,7 @@ export function MeetingList({ lines, header, onToggle, onEndReached }: MeetingLi
         trailing={
           needsNotes && (
             <IconButton
-              icon={Check}
+              icon={X}
               label={`Nothing to note in ${meeting.title}`}
               tooltip="Nothing to note"
               color="inkSoft"

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import CheckCheck from 'lucide-react-native/icons/check-check';
+import ListX from 'lucide-react-native/icons/list-x';
 import { View } from 'react-native';
 import type { MeetingSummary } from '@/core/meetings/summary';
-import { Button, IconButton, makeStyles, space, TARGET, Text } from '@/ui/design';
+import { Button, makeStyles, Menu, space, TARGET, Text } from '@/ui/design';
 import type { SectionName } from './lines';
 import { useNothingToNote } from './use-nothing-to-note';
 
@@ -28,11 +28,11 @@ export function SectionHeading({ section, meetings }: SectionHeadingProps) {
       {needsNotes && (
         <>
           <Button variant="plain" label="Catch up" onPress={() => router.navigate('/catch-up')} />
-          <IconButton
-            icon={CheckCheck}
-            label="Nothing to note for all"
-            color="inkSoft"
-            onPress={() => dismiss(meetings)}
+          <Menu
+            label="More for Needs notes"
+            items={[
+              { label: 'Nothing to note for all', icon: ListX, onPress: () => dismiss(meetings) },
+            ]}
           />
         </>
       )}

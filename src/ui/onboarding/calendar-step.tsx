@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
+import { StyleSheet, View } from 'react-native';
 import { AddCalendarForm } from '@/ui/calendars/add-calendar-form';
 import { useAction, useApi, useApiQuery, useCanWrite } from '@/ui/client';
-import { Button, showDone } from '@/ui/design';
+import { Banner, Button, radius, Section, showDone, space } from '@/ui/design';
+import { StartAtLoginRow } from '@/ui/login-item/start-at-login-row';
 import { StepPage, type StepProps } from './step';
 
 /** The desktop's second step: a calendar of the user's own, or a reminder to try in a minute. */
@@ -32,24 +34,34 @@ export function CalendarStep({ onBack, onDone }: StepProps) {
       }
       back={onBack}
       actions={
-        <>
-          {canWrite && (
-            <Button
-              icon={Timer}
-              label="Try a sample meeting that ends in a minute"
-              busy={trySample.busy}
-              onPress={trySample.run}
-            />
-          )}
-          <Button
-            variant="plain"
-            label={connected.length ? 'Continue' : 'Skip for now'}
-            onPress={onDone}
-          />
-        </>
+        <Button
+          variant="plain"
+          label={connected.length ? 'Continue' : 'Skip for now'}
+          onPress={onDone}
+        />
       }
     >
+      {canWrite && (
+        <View style={styles.sample}>
+          <Banner
+            icon={Timer}
+            title="Or see a reminder first"
+            message="A sample meeting ends in a minute."
+            action={{ label: 'Try the sample', onPress: () => trySample.busy || trySample.run() }}
+          />
+        </View>
+      )}
       <AddCalendarForm onAdded={() => void finishAdding.run()} />
+      <View style={styles.rows}>
+        <Section>
+          <StartAtLoginRow />
+        </Section>
+      </View>
     </StepPage>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -space.lg, marginTop: -space.lg },
+  sample: { overflow: 'hidden', marginBottom: space.md, borderRadius: radius.control },
+});

@@ -14,7 +14,8 @@ function useIsAtReminderLink(): boolean {
 export function useIsOnboarding(): boolean | undefined {
   const [settings] = useSettings();
   const isAtLink = useIsAtReminderLink();
-  return settings && !settings.onboarded && !isAtLink;
+  const isOnHome = usePathname() === '/';
+  return settings && !settings.onboarded && isOnHome && !isAtLink;
 }
 
 /** Someone who follows a reminder is already set up, as from the command line. */

@@ -15,7 +15,7 @@ export function WelcomeStep({ onNext }: { onNext(): void }) {
   const isInTrial = access?.canWrite && !access.entitlementActive;
   return (
     <StepPage
-      title="Write it down while it’s fresh"
+      title="Note it while it’s fresh"
       lead="Meeting Notes keeps everything on your own devices. There is no account and no tracking."
       actions={
         <>

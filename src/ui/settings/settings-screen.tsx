@@ -1,6 +1,7 @@
 import { useSettings } from '@/ui/client';
 import { Row, Screen, Section, shortcutLabel, SwitchRow } from '@/ui/design';
 import { AppLockRow } from '@/ui/lock';
+import { StartAtLoginRow } from '@/ui/login-item/start-at-login-row';
 import { showShortcuts } from '@/ui/shell/shortcuts';
 import { DeleteAllRow } from './delete-all-row';
 import { ReminderSections } from './reminder-sections';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <ReminderSections settings={settings} change={change} />
       <Section title="This device">
+        <StartAtLoginRow />
         <SwitchRow
           label="Hide titles in notifications"
           value={settings.hideTitles}

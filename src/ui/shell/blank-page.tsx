@@ -8,7 +8,7 @@ import { showShortcuts } from './shortcuts';
 export function BlankPage({ message }: { message: string }) {
   const waiting = useApiQuery('getHome').data?.needsNotes.length;
   return (
-    <Screen background="paper">
+    <Screen>
       <EmptyState icon={NotepadText} message={message}>
         {!!waiting && (
           <Button

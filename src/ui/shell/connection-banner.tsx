@@ -12,7 +12,7 @@ export function ConnectionBanner() {
     <Banner
       tone="danger"
       title="Meeting Notes has stopped running"
-      message="Start it again and leave this window open. What you have typed is saved as soon as it is back."
+      message="Leave this window open and start it again, from your apps or with “meeting-notes”. What you have typed is saved as soon as it is back."
     />
   );
 }

@@ -1,8 +1,17 @@
 import { router, usePathname } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { useAddMeeting } from '@/ui/add-meeting/use-add-meeting';
-import { Sheet, shortcutLabel, space, Text, useIsWide, useShortcut } from '@/ui/design';
+import {
+  makeStyles,
+  radius,
+  Sheet,
+  shortcutLabel,
+  space,
+  Text,
+  useIsWide,
+  useShortcut,
+} from '@/ui/design';
 import { requestSearchFocus } from '@/ui/home/search-state';
 import { KEYS, LISTED_KEYS } from './keys';
 import { openTab, useCurrentTab } from './tabs';
@@ -13,6 +22,7 @@ export const showShortcuts = (): void => useList.setState({ isOpen: true });
 
 /** The shortcuts that work on every screen, and the list of them all. */
 export function Shortcuts() {
+  const styles = useStyles();
   const { isOpen } = useList();
   const isWide = useIsWide();
   const isBesideList = useCurrentTab() === '/' && isWide;
@@ -39,7 +49,11 @@ export function Shortcuts() {
         {LISTED_KEYS.map(([label, keys]) => (
           <View key={label} role="listitem" style={styles.line}>
             <Text style={styles.label}>{label}</Text>
-            <Text color="inkSoft">{keys.map(shortcutLabel).join('  or  ')}</Text>
+            {keys.map((key) => (
+              <Text key={key} variant="detail" style={styles.key}>
+                {shortcutLabel(key)}
+              </Text>
+            ))}
           </View>
         ))}
       </View>
@@ -50,8 +64,17 @@ export function Shortcuts() {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: space.md },
-  line: { flexDirection: 'row', gap: space.lg },
+const useStyles = makeStyles((colors) => ({
+  list: { gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   label: { flex: 1 },
-});
+  key: {
+    minWidth: 26,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    textAlign: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
+}));

@@ -12,7 +12,7 @@ export function MeetingsRoute() {
   const isOnboarding = useIsOnboarding();
   if (isOnboarding === undefined) return null;
   if (isOnboarding) return <OnboardingScreen />;
-  return isWide ? <BlankPage message="Choose a meeting to open its page." /> : <HomeScreen />;
+  return isWide ? <BlankPage message="Choose a meeting to see its notes." /> : <HomeScreen />;
 }
 
 export function TodosRoute() {
