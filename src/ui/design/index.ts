@@ -20,7 +20,7 @@ export { Sheet } from './sheet';
 export { shortcutLabel, useShortcut } from './shortcut';
 export { SwitchRow } from './switch-row';
 export { Text } from './text';
-export { TextField, type TextFieldRef } from './text-field';
+export { TextField, useInputInk, type TextFieldRef } from './text-field';
 export { makeStyles, useColors, useIsDark, useIsWide } from './theme';
 export { showDone, showError } from './toast';
 export * from './tokens';
