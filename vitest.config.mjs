@@ -9,7 +9,11 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['src/{core,desktop,ui}/**/*.test.ts'], testTimeout: 60_000 },
+        test: {
+          name: 'unit',
+          include: ['src/{core,desktop,ui}/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
       },
       {
         extends: true,

@@ -2,11 +2,28 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { isBuiltin } from 'node:module';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { DIST, ROOT } from '../bin/paths.mjs';
 
 const { version, dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+
+/**
+ * Importing one of Node's modules runs every getter that it has, which for `node:http` alone loads
+ * 10 MB that the app never uses. Taken as CommonJS, each is left until it is read.
+ */
+const lazyBuiltins = {
+  name: 'lazy-builtins',
+  setup(plugin) {
+    plugin.onResolve({ filter: /^[a-z]/ }, ({ path }) =>
+      isBuiltin(path) ? { path: path.replace('node:', ''), namespace: 'builtin' } : undefined,
+    );
+    plugin.onLoad({ filter: /./, namespace: 'builtin' }, ({ path }) => ({
+      contents: `module.exports = process.getBuiltinModule('node:${path}');`,
+    }));
+  },
+};
 
 async function host() {
   const outdir = join(DIST, 'host');
@@ -29,10 +46,7 @@ async function host() {
     minifySyntax: true,
     lineLimit: 200,
     external: [...Object.keys(dependencies), 'bufferutil', 'utf-8-validate'],
-    // Bundled CommonJS packages call `require` for Node's own modules.
-    banner: {
-      js: "import{createRequire as __createRequire}from'node:module';const require=__createRequire(import.meta.url);",
-    },
+    plugins: [lazyBuiltins],
     logLevel: 'warning',
   });
   copyFileSync(join(ROOT, 'assets/desktop-icon.png'), join(outdir, 'icon.png'));

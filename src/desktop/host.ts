@@ -34,5 +34,7 @@ export async function openCore(home: string, notifier: Notifier | null) {
     database.close();
   }
 
-  return { core, calendars, files, close };
+  const releaseCaches = () => void database.db.run('pragma shrink_memory');
+
+  return { core, calendars, files, releaseCaches, close };
 }

@@ -30,7 +30,8 @@ export async function takeTour({ viewports, look, only = /./, env }: Tour) {
   }
 
   await walk(FIRST_RUN, () => app.api.updateSettings({ onboarded: false }));
-  await walk(everyScreen(await seedWeek(app, zone)));
+  await seedWeek(app, zone);
+  await walk(everyScreen());
   return { pageErrors: app.pageErrors };
 }
 

@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-import type { Week } from './week';
 
 /** A screen or sheet: where it starts, what to do there, and text that shows it has arrived. */
 export interface Stop {
@@ -35,8 +34,11 @@ export const FIRST_RUN: Stop[] = [
   },
 ];
 
-export const everyScreen = (week: Week): Stop[] => [
+export const everyScreen = (): Stop[] => [
   { name: 'home', path: '/', shows: 'Budget review' },
+  { name: 'entry', path: '/', act: press(/^Budget review, /), shows: 'attendees' },
+  { name: 'todos', path: '/todos', shows: 'Due' },
+  { name: 'catch-up', path: '/catch-up', shows: '1 of' },
   { name: 'search', path: '/', act: search('budget'), shows: 'Results' },
   { name: 'search-empty', path: '/', act: search('zeppelin'), shows: 'No meetings match' },
   { name: 'filter', path: '/', act: press('Filter'), shows: 'Personal' },

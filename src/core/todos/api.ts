@@ -1,10 +1,11 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import * as v from 'valibot';
 import { requireWriteAccess } from '../billing/access';
 import { param, prepared } from '../db/prepared';
-import { todos } from '../db/schema';
+import { meetings, todos } from '../db/schema';
 import { call, Id, PlainDateInput } from '../input';
 import { markWritten } from '../meetings/activity';
+import { isPresent } from '../meetings/conditions';
 import { requireMeeting } from '../meetings/lookup';
 import { insertRecord, updateRecord } from '../records/write';
 import type { Store } from '../store';
@@ -19,6 +20,29 @@ const ofMeeting = prepared((db) =>
     .where(and(eq(meetingId, param('id')), isNull(todos.deletedAt)))
     .orderBy(position, id),
 );
+
+const acrossMeetings = (which: SQL, order: SQL) =>
+  prepared((db) =>
+    db
+      .select({
+        id,
+        meetingId,
+        text,
+        dueDate,
+        owner,
+        done,
+        doneAt,
+        position,
+        meetingTitle: meetings.title,
+      })
+      .from(todos)
+      .crossJoin(meetings)
+      .where(and(which, isNull(todos.deletedAt), eq(meetings.id, meetingId), isPresent))
+      .orderBy(order)
+      .limit(param('limit')),
+  );
+const open = acrossMeetings(sql`done = 0`, sql`dueDate nulls last, meetingId, position`);
+const completed = acrossMeetings(sql`done = 1`, sql`doneAt desc`);
 
 const Details = { dueDate: v.nullish(PlainDateInput), owner: v.nullish(Owner) };
 
@@ -41,6 +65,25 @@ export const todosApi = (store: Store) => ({
         updatedAt: store.now(),
       });
       return { id: todo.id };
+    }),
+  ),
+
+  /** Open ones by due date, overdue first and undated last; completed ones latest first. */
+  listTodos: call(
+    v.object({ done: v.boolean(), limit: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
+    (input) => (input.done ? completed : open)(store).all({ limit: input.limit }),
+  ),
+
+  editTodo: call(v.object({ id: Id, text: TodoText, ...Details }), (input) =>
+    store.transact(() => {
+      requireWriteAccess(store);
+      updateRecord(store, 'todo', input.id, { ...input, updatedAt: store.now() });
+    }),
+  ),
+
+  setTodoDeleted: call(v.object({ id: Id, deleted: v.boolean() }), (input) =>
+    store.transact(() => {
+      updateRecord(store, 'todo', input.id, { deletedAt: input.deleted ? store.now() : null });
     }),
   ),
 

@@ -1,9 +1,9 @@
-import { resolve } from 'node:path';
 import { detectionWindow, isMeeting } from '@/core/calendar/detection';
 import type { CalendarRead } from '@/core/calendar/port';
 import { AppError } from '@/core/errors';
 import type { Instant, Span } from '@/core/time';
 import type { Address } from './address';
+import { isFolder } from './disk';
 import { jobs } from './jobs';
 import type { Found } from './source';
 
@@ -12,12 +12,15 @@ export interface Agenda {
   skipped: CalendarRead['skipped'];
 }
 
-/** Where one read is enough, as nothing needs to be looked for first. */
-function calendarsAt(address: Address): Promise<Pick<Found, 'kind' | 'address' | 'login'>[]> {
+/** A plain file or link needs no looking for, which would read it a second time. */
+async function calendarsAt(address: Address): Promise<Pick<Found, 'kind' | 'address' | 'login'>[]> {
   if ('login' in address && !address.login.username) {
-    return Promise.resolve([{ kind: 'link', address: '', login: address.login }]);
+    return [{ kind: 'link', address: '', login: address.login }];
   }
-  return jobs.find({ address: 'path' in address ? { path: resolve(address.path) } : address });
+  if ('path' in address && !(await isFolder(address.path))) {
+    return [{ kind: 'file', address: address.path }];
+  }
+  return jobs.find({ address });
 }
 
 // UTF-8 bytes sort as code points do, which JavaScript's strings do not.

@@ -19,7 +19,12 @@ const script = new URL(`reader-process.${isBundled ? 'mjs' : 'ts'}`, import.meta
 const execArgv = ['--use-system-ca', ...(isBundled ? [] : ['--import', 'tsx'])];
 
 function run<Result>(request: Request): Promise<Result> {
-  const child = fork(script, { execArgv, stdio: ['ignore', 'ignore', 'ignore', 'ipc'] });
+  const child = fork(script, {
+    execArgv,
+    // Keeps one list of attendees for a whole series, where JSON would repeat it.
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
   const timer = setTimeout(() => child.kill('SIGKILL'), MAX_JOB_TIME);
   return new Promise<Result>((resolve, reject) => {
     child.on('error', reject);

@@ -11,6 +11,9 @@ export const explainPath = (path: string) => (error: NodeJS.ErrnoException) => {
   throw new AppError('unavailable', `${path} cannot be read: ${cause}`);
 };
 
+export const isFolder = async (path: string): Promise<boolean> =>
+  (await stat(path).catch(explainPath(path))).isDirectory();
+
 /** Hidden files are left out: they are editors' drafts, or macOS's `._` companions. */
 export const isCalendarFile = (name: string): boolean => /^[^.].*\.ics$/i.test(name);
 
@@ -24,9 +27,8 @@ export async function calendarFilesIn(folder: string): Promise<string[]> {
 
 /** Changes whenever the file, or a calendar file in the folder, does. */
 export async function stampOf(path: string): Promise<string> {
-  const isFolder = (await stat(path).catch(explainPath(path))).isDirectory();
   const stamps = [];
-  for (const file of isFolder ? await calendarFilesIn(path) : [path]) {
+  for (const file of (await isFolder(path)) ? await calendarFilesIn(path) : [path]) {
     const found = await stat(file).catch(() => null);
     stamps.push([file, found?.ino, found?.size, found?.mtimeMs, found?.ctimeMs]);
   }

@@ -8,6 +8,7 @@ import { createNotifier, openDisplay } from '../notifications/notifier';
 import { startServer } from '../server';
 import { repeat } from './alarm';
 import { startInBackground } from './control';
+import { createIdleTrimmer } from './idle';
 import type { ProcessRecord } from './record';
 
 const REFRESH_EVERY_MS = 5 * MINUTE;
@@ -36,7 +37,9 @@ export async function runProcess(home: string, port?: number): Promise<ProcessRe
   const onServiceChange = () =>
     attempt('Checking notifications', () => core.api.requestNotifications({ what: 'permission' }));
   const notifier = createNotifier(await openDisplay(onChoice, onServiceChange), onDue);
-  const { core, calendars, files, close } = await openCore(home, notifier);
+  const { core, calendars, files, releaseCaches, close } = await openCore(home, notifier);
+
+  const idle = createIdleTrimmer(releaseCaches);
 
   let isStopping = false;
   function stop() {
@@ -49,14 +52,15 @@ export async function runProcess(home: string, port?: number): Promise<ProcessRe
     attempt('Stopping', () => close().finally(() => process.exit()));
   }
 
-  const server = await startServer({ home, port, core, files, log, stop });
+  const server = await startServer({ home, port, core, files, log, stop, onCall: idle.noteWork });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
   // Reminders must outlive a fault in one feature.
   process.on('uncaughtException', (error) => log('Unexpected failure', error));
   log(`Started version ${server.record.build.version} on port ${server.record.port}`);
 
-  const refresh = () => attempt('Reading calendars', () => core.api.refreshCalendars());
-  attempt('Starting', () => core.start());
+  const refresh = () =>
+    attempt('Reading calendars', () => core.api.refreshCalendars().finally(idle.noteWork));
+  attempt('Starting', () => core.start().then(idle.trim));
   calendars.watch(refresh);
   if (String(server.previous?.program) !== String(server.record.program)) {
     attempt('Pointing the login item at this installation', async () => {

@@ -18,6 +18,7 @@ interface Options {
   files: FileStore;
   log: Log;
   stop(): void;
+  onCall(): void;
 }
 
 function screen(path: string): string {
@@ -26,7 +27,8 @@ function screen(path: string): string {
 }
 
 /** Opens the core to this user's windows and commands, on loopback. */
-export async function startServer({ home, port: asked, core, files, log, stop }: Options) {
+export async function startServer(options: Options) {
+  const { home, port: asked, core, files, log, stop, onCall } = options;
   const previous = readRecord(home);
   const { server, port } = await listen(asked, previous?.port);
   // Whatever took the old port may have been handed the old key by a reconnecting window.
@@ -47,7 +49,7 @@ export async function startServer({ home, port: asked, core, files, log, stop }:
     stopProcess: async () => void setImmediate(stop),
   };
   const offered = { window: core.api, command: { ...core.api, ...control } };
-  const sockets = createSockets(access, offered, log);
+  const sockets = createSockets({ access, offered, log, onCall });
   core.subscribe(sockets.broadcast);
 
   const { build } = record;

@@ -10,8 +10,16 @@ import type { Access, Role } from './access';
 
 export type WindowPeer = BirpcReturn<WindowCalls, object>;
 
-/** The connected windows and commands. `offered` is what each kind may call. */
-export function createSockets(access: Access, offered: Record<Role, object>, log: Log) {
+interface Options {
+  access: Access;
+  /** What each kind of peer may call. */
+  offered: Record<Role, object>;
+  log: Log;
+  onCall(): void;
+}
+
+/** The connected windows and commands. */
+export function createSockets({ access, offered, log, onCall }: Options) {
   const server = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
   const peers = new Map<WindowPeer, Role>();
 
@@ -32,6 +40,7 @@ export function createSockets(access: Access, offered: Record<Role, object>, log
       },
     });
     peers.set(peer, role);
+    socket.on('message', onCall);
     socket.on('error', (error) => log('A connection failed', error));
     socket.on('close', () => {
       peers.delete(peer);

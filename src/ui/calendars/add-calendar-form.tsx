@@ -34,8 +34,7 @@ export function AddCalendarForm({ onAdded }: { onAdded(added: CalendarInfo[]): v
         <>
           <TextField
             label="Server"
-            placeholder="https://caldav.icloud.com"
-            hint="For iCloud, Fastmail, Nextcloud and others."
+            hint="Such as caldav.icloud.com, caldav.fastmail.com or your Nextcloud."
             inputMode="url"
             {...field('server')}
           />

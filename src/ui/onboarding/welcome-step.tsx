@@ -6,7 +6,7 @@ import { StepPage } from './step';
 const STEPS = [
   { title: 'A meeting ends', text: 'Your calendar says when.' },
   { title: 'A reminder comes', text: 'One tap puts the cursor in that meeting’s note.' },
-  { title: 'You write three lines', text: 'Notes, to-dos and files stay with the meeting.' },
+  { title: 'You write three lines', text: 'Notes and to-dos stay with the meeting.' },
 ];
 
 export function WelcomeStep({ onNext }: { onNext(): void }) {

@@ -5,7 +5,7 @@ import { PadList } from '@/ui/design/pad-list';
 import { PlanChoice } from './plan-choice';
 
 const BENEFITS = [
-  { title: 'Notes, to-dos and files', text: 'Keep writing in every meeting.' },
+  { title: 'Notes and to-dos', text: 'Keep writing in every meeting.' },
   { title: 'Yours alone', text: 'No account, no tracking, and nothing on our servers.' },
   { title: 'Never locked in', text: 'Reading, searching, export, backup and sync stay free.' },
 ];

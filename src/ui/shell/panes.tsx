@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useColors, useIsDark, useIsWide } from '@/ui/design';
 import { HomeScreen } from '@/ui/home/home-screen';
 import { useIsOnboarding, useLinkEndsOnboarding } from '@/ui/onboarding/use-is-onboarding';
-import { TodosScreen } from './todos-pending';
+import { TodosScreen } from '@/ui/todos/todos-screen';
 import { ConnectionBanner } from './connection-banner';
 import { useFollowLinks } from './links';
 import { Shortcuts } from './shortcuts';

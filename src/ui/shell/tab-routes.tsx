@@ -2,7 +2,7 @@ import { useIsWide } from '@/ui/design';
 import { HomeScreen } from '@/ui/home/home-screen';
 import { OnboardingScreen } from '@/ui/onboarding/onboarding-screen';
 import { useIsOnboarding } from '@/ui/onboarding/use-is-onboarding';
-import { TodosScreen } from './todos-pending';
+import { TodosScreen } from '@/ui/todos/todos-screen';
 import { BlankPage } from './blank-page';
 
 // On a wide screen these two lists stand in their own pane, and their routes are the page beside it.

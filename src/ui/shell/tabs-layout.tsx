@@ -2,10 +2,12 @@ import { Tabs } from 'expo-router/js-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/ui/design';
 import { useIsOnboarding } from '@/ui/onboarding/use-is-onboarding';
+import { useResendUnsaved } from '@/ui/note/use-resend-unsaved';
 import { TabBar } from './tab-bar';
 import { TABS } from './tabs';
 
 export function TabsLayout() {
+  useResendUnsaved();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const hasBar = !useIsOnboarding() && !isWide;

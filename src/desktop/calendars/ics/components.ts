@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { AppError } from '@/core/errors';
 
@@ -17,12 +18,12 @@ const MARKER = /\n[ \t\uFEFF]*(BEGIN|END):[ \t]*(VCALENDAR|[\w-]+(?=[ \t]*(?:\n|
 const CHILDREN_OF_CALENDAR = new Set(['VEVENT', 'VTIMEZONE', 'VTODO', 'VJOURNAL', 'VFREEBUSY']);
 
 function unfold(bytes: Buffer): string {
-  const mended = bytes.toString('latin1').replace(FOLD_INSIDE_CHARACTER, '');
-  const text = legacyHookDecode(Buffer.from(mended, 'latin1'), 'utf-8');
-  return `\n${text
-    .trimStart()
-    .replace(/[\r\n]+/g, '\n')
-    .replace(/\n[ \t]/g, '')}`;
+  const mended = isUtf8(bytes)
+    ? bytes
+    : Buffer.from(bytes.toString('latin1').replace(FOLD_INSIDE_CHARACTER, ''), 'latin1');
+  // A CRLF becomes a blank line, which harms nothing.
+  const text = legacyHookDecode(mended, 'utf-8').trimStart().replaceAll('\r', '\n');
+  return `\n${text.replace(/\n{1,8}[ \t]/g, '')}`;
 }
 
 function refuse(message: string): never {

@@ -9,6 +9,8 @@ export type Details = Pick<
   'title' | 'isCancelled' | 'isDeclined' | 'attendees' | 'location' | 'joinUrl'
 >;
 
+const MAX_TEXT_LENGTH = 2000;
+
 const JOIN_LINK_PROPERTIES = [
   'CONFERENCE',
   'X-GOOGLE-CONFERENCE',
@@ -33,12 +35,14 @@ function guestOf({ value, parameters }: Property, me: string | null): Guest {
 
 /** Everything about an event but its time. `me` is in lower case. */
 export function detailsOf(event: Component, me: string | null): Details {
+  const shortText = (name: string) =>
+    textOf(event, name)?.slice(0, MAX_TEXT_LENGTH).toWellFormed() ?? null;
   const guests = [...propertiesOf(event, 'ORGANIZER'), ...propertiesOf(event, 'ATTENDEE')];
   return {
-    title: textOf(event, 'SUMMARY'),
+    title: shortText('SUMMARY'),
     isCancelled: /^cancell?ed$/i.test(textOf(event, 'STATUS') ?? ''),
     ...attendeesOf(guests.map((guest) => guestOf(guest, me))),
-    location: textOf(event, 'LOCATION'),
+    location: shortText('LOCATION'),
     joinUrl: findJoinUrl(...JOIN_LINK_PROPERTIES.map((name) => textOf(event, name))),
   };
 }

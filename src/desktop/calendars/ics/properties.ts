@@ -18,6 +18,9 @@ export interface Property {
   value: string;
 }
 
+/** The parser's time grows with the square of a line's parameters. */
+const MAX_PARSED_LENGTH = 100_000;
+
 const patterns = new Map<string, RegExp>();
 
 /** What follows the name on each line of that name, from its `;` or `:`. */
@@ -34,7 +37,9 @@ export function propertiesOf(component: Component, name: string): Property[] {
     if (line[0] === ':' && !line.includes('\\')) return { parameters: {}, value: line.slice(1) };
     try {
       // Under any other name, the parser might leave the value escaped.
-      const [, parameters, , value] = ICAL.parse.property(`COMMENT${line}`) as unknown[];
+      const [, parameters, , value] = ICAL.parse.property(
+        `COMMENT${line.slice(0, MAX_PARSED_LENGTH)}`,
+      ) as unknown[];
       return { parameters, value: String(value) } as Property;
     } catch {
       return [];

@@ -262,6 +262,7 @@ describe('rules', () => {
       vevent(`E${n}`, 'DTSTART:20270101T000000Z', HOUR, 'RRULE:FREQ=HOURLY');
     const file = vcalendar(...Array.from({ length: 50 }, (_, n) => hourly(n)));
     expect(() => read(file)).toThrow('more than 20,000 events');
+    expect(() => read(file.replaceAll('HOURLY', 'SECONDLY'))).toThrow('repeat without bound');
   });
 });
 

@@ -1,6 +1,6 @@
 import { Info } from 'luxon';
 import type { CalendarEvent, CalendarRead } from '@/core/calendar/port';
-import { AppError, messageOf } from '@/core/errors';
+import { AppError, hasCode, messageOf } from '@/core/errors';
 import { SECOND, type Span } from '@/core/time';
 import { childrenOf, type Component } from './components';
 import { detailsOf, type Details } from './details';
@@ -11,6 +11,7 @@ import { fromLuxon } from './zone';
 import { zoneFinders } from './zones';
 
 const MAX_OCCURRENCES = 20_000;
+const MAX_RUNAWAY_RULES = 10;
 const MAX_READING_TIME = 30 * SECOND;
 
 export interface ReadOptions {
@@ -67,6 +68,7 @@ export function readEvents(calendars: Component[], options: ReadOptions): Calend
   const me = options.me?.trim().toLowerCase() || null;
   const events: CalendarEvent[] = [];
   const skipped = new Map<Entry, CalendarRead['skipped'][number]>();
+  let runawayRules = 0;
 
   const attempt: SeriesContext['attempt'] = (entry, step) => {
     if (performance.now() > deadline) refuse('its repeat rules take too long to work out');
@@ -74,6 +76,9 @@ export function readEvents(calendars: Component[], options: ReadOptions): Calend
     try {
       return step();
     } catch (error) {
+      if (hasCode(error, 'too-large') && ++runawayRules > MAX_RUNAWAY_RULES) {
+        refuse('many of its events repeat without bound');
+      }
       const title = textOf(entry.component, 'SUMMARY')?.slice(0, 80);
       const reason = `${title ? `“${title}”` : 'An event'} was skipped: ${messageOf(error)}.`;
       skipped.set(entry, { seriesId: seriesIdOf(entry.component), reason });

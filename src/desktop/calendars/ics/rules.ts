@@ -1,5 +1,5 @@
 import { RRuleTemporal } from 'rrule-temporal';
-import { messageOf } from '@/core/errors';
+import { AppError, messageOf } from '@/core/errors';
 import { DAY } from '@/core/time';
 import type { Component } from './components';
 import { linesOf, parseMoment, type Moment, type WallTime } from './properties';
@@ -36,7 +36,8 @@ export function rulesOf(component: Component, name: 'RRULE' | 'EXRULE'): Rule[] 
  */
 export function expandRule(rule: Rule, first: WallTime, from: WallTime, to: WallTime): WallTime[] {
   if (from > to || first > to) return [];
-  const tooMany = new Error('its rule repeats too often, without a workable bound');
+  const tooMany = () =>
+    new AppError('too-large', `its rule repeats too often (max ${MAX_PER_DAY} times a day)`);
   const start = new Date(first).toISOString().replace(/[-:]|\.\d+/g, '');
   let found;
   try {
@@ -46,11 +47,11 @@ export function expandRule(rule: Rule, first: WallTime, from: WallTime, to: Wall
       maxCandidateEvaluations: MAX_STEPS,
     }).between(new Date(from), new Date(to), true);
   } catch (error) {
-    if (/^Maximum/.test(messageOf(error))) throw tooMany;
+    if (/^Maximum/.test(messageOf(error))) throw tooMany();
     throw new Error(`its repeat rule is not valid (${messageOf(error).slice(0, 80)})`, {
       cause: error,
     });
   }
-  if (found.length > MAX_PER_DAY * Math.ceil((to - from) / DAY)) throw tooMany;
+  if (found.length > MAX_PER_DAY * Math.ceil((to - from) / DAY)) throw tooMany();
   return found.map((time) => time.epochMilliseconds);
 }

@@ -19,7 +19,8 @@ async function withServer<Result>(login: Login, work: (fetch: Fetch) => Promise<
     try {
       const answer = await request(login, String(address), init);
       const { status, headers, body, url } = answer;
-      if (status === 401 || status >= 500) throw explainStatus(answer, login);
+      // 501 only says that this is no CalDAV server.
+      if (status === 401 || (status >= 500 && status !== 501)) throw explainStatus(answer, login);
       // Discovery learns where a server lives from where its well-known address leads.
       if (init.redirect === 'manual' && url.href !== String(address)) return Response.redirect(url);
       return new Response(body.length > 0 ? body : null, { status, headers });

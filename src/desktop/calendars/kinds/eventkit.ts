@@ -72,7 +72,7 @@ async function ask<Item>(
 
 function toCalendarEvent(event: v.InferOutput<typeof Event>, me: string | null): CalendarEvent {
   const { title, startAt, endAt, isAllDay, isDetached, location } = event;
-  // A detached occurrence's id is reported to carry its original start after the series' UID.
+  // A detached occurrence's id carries its original start after the series' UID.
   const uid = event.externalId?.replace(/\/RID=\d+$/, '') ?? null;
   const originalStartAt = event.repeats || isDetached ? event.occurrenceAt : null;
   const guests = event.people.map(({ name, url, isMe, status, type }) => {

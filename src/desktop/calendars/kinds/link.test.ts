@@ -136,6 +136,14 @@ test('a password follows a redirect on its own server, and not to another', asyn
   expect(other.heard.map(({ authorization }) => authorization)).toEqual([undefined, undefined]);
 });
 
+test('a file behind a password is found, although its address looks like CalDAV', async () => {
+  const site = await serve(({ method }, response) =>
+    method === 'GET' ? response.end(CALENDAR) : response.writeHead(501).end(),
+  );
+  const source = site.url.replace('basic.ics', 'export?id=1');
+  expect(await openCalendars().add({ source, ...LOGIN })).toMatchObject([{ title: 'Work' }]);
+});
+
 test('nothing leaves the machine unencrypted', () => {
   expect(() => parseAddress('http://calendar.example/s3cret.ics')).toThrow('https://');
   expect(() => parseAddress('http://127.0.0.1.example/s3cret.ics')).toThrow('https://');

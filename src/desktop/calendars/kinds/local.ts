@@ -3,7 +3,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { CalendarRead } from '@/core/calendar/port';
 import { AppError, messageOf } from '@/core/errors';
-import { calendarFilesIn, explainPath } from '../disk';
+import { calendarFilesIn, explainPath, isFolder } from '../disk';
 import { childrenOf, splitCalendars, type Component } from '../ics/components';
 import { textOf } from '../ics/properties';
 import { labelOf, readEvents, type ReadOptions } from '../ics/read';
@@ -40,8 +40,6 @@ async function readFolder(folder: string, options: ReadOptions): Promise<Calenda
   const { events, skipped } = readEvents(calendars.flat(), options);
   return { events, skipped: [...broken, ...skipped] };
 }
-
-const isFolder = async (path: string) => (await stat(path).catch(explainPath(path))).isDirectory();
 
 export async function read(job: ReadJob): Promise<Reading> {
   const result = (await isFolder(job.address))

@@ -17,11 +17,13 @@ export interface Answer {
   url: URL;
 }
 
-/** The password goes only where the user sent it. iCloud alone keeps calendars on numbered hosts. */
-export function mayHavePassword(url: URL, entered: URL): boolean {
-  const unnumbered = url.origin.replace(/^https:\/\/p\d+-(?=caldav\.icloud\.com$)/, 'https://');
-  return isProtected(url) && [url.origin, unnumbered].includes(entered.origin);
-}
+/** iCloud alone spreads an account over numbered hosts. */
+const serverOf = ({ origin }: URL) =>
+  origin.replace(/^https:\/\/p\d+-(?=caldav\.icloud\.com$)/, 'https://');
+
+/** The password goes only where the user sent it. */
+export const mayHavePassword = (url: URL, entered: URL): boolean =>
+  isProtected(url) && serverOf(url) === serverOf(entered);
 
 function explainFailure(error: unknown, { host }: URL): AppError {
   if (error instanceof AppError) return error;
@@ -64,7 +66,7 @@ function refusal({ status, url }: Answer, login: Login): string {
   if (status === 403) return `${url.host} does not allow access to this calendar (403).`;
   if (!login.username) return `${url.host} asks for a user name and password (401).`;
   if (mayHavePassword(url, new URL(login.url))) {
-    return `${url.host} refused the user name or password (401). Add the calendar again to change them.`;
+    return `${url.host} refused the user name or password (401). Check them, and add the calendar again.`;
   }
   return `The server moved to ${url.host}, where your password is not sent. If you trust it, add its address instead.`;
 }

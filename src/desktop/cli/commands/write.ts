@@ -15,10 +15,9 @@ export function register(program: Command) {
     withSession(({ api }) => api.appendToNote({ meetingId, text: words.join(' ') })),
   );
 
-  command('todo', 'add a to-do, such as "Send the budget by Friday @Sam"').action(
-    (meetingId: string, words: string[]) =>
-      withSession(async ({ api }) => {
-        await api.addTodo({ meetingId, text: words.join(' ') });
-      }),
+  command('todo', 'add a to-do to a meeting').action((meetingId: string, words: string[]) =>
+    withSession(async ({ api }) => {
+      await api.addTodo({ meetingId, text: words.join(' ') });
+    }),
   );
 }

@@ -1,0 +1,1 @@
+export { CatchUpScreen as default } from '@/ui/catch-up/catch-up-screen';
