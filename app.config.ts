@@ -23,7 +23,6 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
-    // Sync encrypts with the system's own AES, which needs no export declaration.
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -52,6 +51,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CALENDAR',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -73,14 +73,6 @@ const config: ExpoConfig = {
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: binding, enableRemoteNotifications: false },
-    ],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: 'Take a photo, such as of a whiteboard, to keep with a meeting.',
-        photosPermission: 'Choose photos to keep with a meeting.',
-        microphonePermission: false,
-      },
     ],
     ['expo-local-authentication', { faceIDPermission: 'Unlock your notes with Face ID.' }],
     [

@@ -20,8 +20,6 @@ const { AndroidConfig, XML } = require('expo/config-plugins');
 const plist = require('@expo/plist').default;
 
 const ANDROID_PERMISSIONS = [
-  'ACCESS_NETWORK_STATE',
-  'CAMERA',
   'INTERNET',
   'POST_NOTIFICATIONS',
   'READ_CALENDAR',
@@ -30,15 +28,12 @@ const ANDROID_PERMISSIONS = [
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
   'VIBRATE',
-  'WRITE_EXTERNAL_STORAGE up to API 28',
 ];
 
 const IOS_USAGE = [
   'NSCalendarsFullAccessUsageDescription',
   'NSCalendarsUsageDescription',
-  'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
-  'NSPhotoLibraryUsageDescription',
 ];
 
 const IOS_ENTITLEMENTS = {};

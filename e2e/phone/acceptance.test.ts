@@ -33,7 +33,7 @@ test('acceptance 2: moving a meeting an hour later moves its reminder', async ()
   const event = addEnding(HOUR);
   await phone.launch();
   await phone.background();
-  calendar.edit(event, { startAt: START + 90 * MINUTE, endAt: START + 2 * HOUR });
+  event.change({ startAt: START + 90 * MINUTE, endAt: START + 2 * HOUR });
   await phone.foreground();
   await phone.background();
   await phone.wait(2 * HOUR + MINUTE);
@@ -73,7 +73,7 @@ test('acceptance 4: of two to-dos, the ticked one leaves the To-dos screen', asy
 test('acceptance 9: without calendar access there is a banner, and a manual meeting saves', async () => {
   calendar.permission.deny();
   await phone.launch();
-  await screen.findByRole('button', { name: /settings/i });
+  await screen.findByText('Calendar access is off');
   await press('Add meeting');
   await user.type(await screen.findByLabelText('Title'), 'Corridor chat');
   await press('Save');

@@ -37,7 +37,7 @@ export const FIRST_RUN: Stop[] = [
 export const everyScreen = (): Stop[] => [
   { name: 'home', path: '/', shows: 'Budget review' },
   { name: 'entry', path: '/', act: press(/^Budget review, /), shows: 'attendees' },
-  { name: 'todos', path: '/todos', shows: 'Due' },
+  { name: 'todos', path: '/todos', shows: 'Overdue' },
   { name: 'catch-up', path: '/catch-up', shows: '1 of' },
   { name: 'search', path: '/', act: search('budget'), shows: 'Results' },
   { name: 'search-empty', path: '/', act: search('zeppelin'), shows: 'No meetings match' },

@@ -2,11 +2,9 @@ export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 export { calendar, MY_ADDRESS } from '../stand-ins/calendar';
 export { disk } from '../stand-ins/file-system';
 export { isIos } from '../stand-ins/native';
-export { network } from '../stand-ins/network';
 export { notifications } from '../stand-ins/notifications';
-export { pickers } from '../stand-ins/pickers';
 export { dialogs, setScreenSize } from '../stand-ins/screen';
 export { security } from '../stand-ins/security';
-export { outside } from '../stand-ins/sharing';
+export { outside } from '../stand-ins/outside';
 export { api, finish, phone, settle, user } from './phone';
 export { errors, START } from './process';

@@ -1,12 +1,10 @@
 import '../stand-ins/calendar';
 import '../stand-ins/crypto';
 import { eraseDisk } from '../stand-ins/file-system';
-import '../stand-ins/network';
 import '../stand-ins/notifications';
-import '../stand-ins/pickers';
 import '../stand-ins/screen';
 import '../stand-ins/security';
-import '../stand-ins/sharing';
+import '../stand-ins/outside';
 import '../stand-ins/sqlite';
 import '../stand-ins/tasks';
 import { endApp, errors, START } from './process';

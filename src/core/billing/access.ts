@@ -39,6 +39,6 @@ export function requireWriteAccess(store: Store, at?: Instant): void {
   if (readAccess(store, at).canWrite) return;
   throw new AppError(
     'trial-ended',
-    'Your free trial has ended. Subscribe in the app to keep writing; reading, searching and exporting stay free.',
+    'Your free trial has ended. Subscribe in the app to keep writing; reading and searching stay free.',
   );
 }

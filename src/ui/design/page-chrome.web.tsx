@@ -19,6 +19,7 @@ export function PageChrome() {
         html { color-scheme: ${scheme}; background: ${colors.desk}; caret-color: ${colors.pen}; }
         * { scrollbar-width: thin; scrollbar-color: ${colors.outline} transparent; }
         :focus-visible { outline: 2px solid ${colors.pen}; outline-offset: -2px; }
+        textarea[aria-label='Note']:focus-visible { outline: none; }
         [role='navigation'] :focus-visible, nav :focus-visible { outline-color: currentColor; }
         [role='button'], [role='switch'], [role='checkbox'], [role='radio'], [role='menuitem'] {
           user-select: none;

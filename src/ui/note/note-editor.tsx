@@ -125,6 +125,5 @@ const useStyles = makeStyles((colors) => ({
     width: '100%',
     height: '100%',
     overflow: 'hidden',
-    outlineWidth: 0,
   },
 }));

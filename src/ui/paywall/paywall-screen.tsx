@@ -7,7 +7,7 @@ import { PlanChoice } from './plan-choice';
 const BENEFITS = [
   { title: 'Notes and to-dos', text: 'Keep writing in every meeting.' },
   { title: 'Yours alone', text: 'No account, no tracking, and nothing on our servers.' },
-  { title: 'Never locked in', text: 'Reading, searching, export, backup and sync stay free.' },
+  { title: 'Never locked in', text: 'Reading and searching stay free.' },
 ];
 
 const NOT_PURCHASED = {

@@ -16,7 +16,7 @@ export function TrialNotice() {
       message={
         access.canWrite
           ? formatDayAndTime(access.trialEndAt, now)
-          : 'You can still read, search and export everything.'
+          : 'You can still read and search everything.'
       }
       action={{ label: 'See plans', onPress: openPaywall }}
     />

@@ -24,7 +24,7 @@ export function SettingsScreen() {
         {!!shortcutLabel('?') && <Row label="Keyboard shortcuts" onPress={showShortcuts} />}
       </Section>
       <SubscriptionSection />
-      <Section footer="Meeting Notes has no account, no tracking and no server. Your notes leave this device only when you sync, back up or export them.">
+      <Section footer="Meeting Notes has no account, no tracking and no server. Your notes stay on this device.">
         <DeleteAllRow />
       </Section>
     </Screen>

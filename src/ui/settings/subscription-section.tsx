@@ -8,7 +8,7 @@ function describe(access: Access, now: number): { label: string; detail?: string
   const until = (at: number | null) => (at ? `Last day: ${formatDay(at, now)}` : undefined);
   if (entitlementActive) return { label: 'Subscribed', detail: until(entitlementExpiresAt) };
   if (canWrite) return { label: 'Free trial', detail: until(trialEndAt) };
-  return { label: 'Trial ended', detail: 'Reading, searching and exporting stay free' };
+  return { label: 'Trial ended', detail: 'Reading and searching stay free' };
 }
 
 export function SubscriptionSection() {
@@ -25,7 +25,7 @@ export function SubscriptionSection() {
   async function manage() {
     const isSure = await confirm({
       title: 'End your subscription?',
-      message: 'Once the trial is over you can read, search and export, but not write.',
+      message: 'Once the trial is over you can read and search, but not write.',
       confirmLabel: 'End subscription',
       cancelLabel: 'Keep it',
       danger: true,

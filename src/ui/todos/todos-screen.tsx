@@ -33,7 +33,10 @@ export function TodosScreen() {
           data={data ?? []}
           extraData={open}
           keyExtractor={({ id }) => id}
-          recycleItems
+          recycleItems={false}
+          estimatedItemSize={56}
+          maintainVisibleContentPosition={false}
+          style={{ flex: 1 }}
           onEndReached={() => data?.length === limit && setLimit(2 * limit)}
           renderItem={({ item }) => (
             <TodoRow
