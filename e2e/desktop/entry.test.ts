@@ -59,7 +59,11 @@ describe.skipIf(lacks('chromium'))('Meeting Entry', () => {
     await button(page, 'Undo').click();
     await tab(page, 'To-dos').click();
     await page.getByText(/^Overdue.*Planning$/).waitFor();
-    await expect.poll(() => page.getByRole('checkbox').count()).toBe(1);
+    const boxes = page.getByRole('region', { name: 'List' }).getByRole('checkbox');
+    expect(await boxes.evaluateAll((all) => all.map((box) => box.ariaLabel))).toEqual([
+      'Completed',
+      'Send',
+    ]);
   });
 
   test('a grouped reminder leads from Settings to Needs notes', async () => {

@@ -77,6 +77,7 @@ describe.skipIf(lacks(...SESSION_PROGRAMS, 'chromium'))('reminders through the s
   });
 
   test('the delay, holding until a gap and hiding titles change what arrives', async () => {
+    await desktop.dismissAll();
     const lastEnd = secondEnd + HOUR + 30 * MINUTE;
     const backToBack = [endingAt('Hiring', secondEnd + HOUR), endingAt('Roadmap', lastEnd)];
     writeCalendar(app, 'Work', [first, ...backToBack]);

@@ -68,6 +68,7 @@ export async function startDesktopSession() {
     received: () => [...printed.matchAll(/^\tbody: '(.*)'$/gm)].map(([, body]) => body),
     onScreen: async () => Number(await run('dunstctl', 'count', 'displayed')),
     click: () => run('dunstctl', 'action', '0'),
+    dismissAll: () => run('dunstctl', 'close-all'),
     async press(label: string) {
       writeFileSync(join(folder, 'button'), label);
       await run('dunstctl', 'context');
