@@ -40,6 +40,13 @@ export function moveContainer() {
   fs.renameSync(previous, disk.root);
 }
 
+/** Puts a file where pickers leave theirs, and returns its address. */
+export function cacheFile(name, content) {
+  const file = path.join(fs.mkdtempSync(path.join(disk.root, 'Caches', 'picked-')), name);
+  fs.writeFileSync(file, content);
+  return uriOf(file);
+}
+
 export const readUri = (uri) => fs.readFileSync(pathOf(uri));
 
 function needSpace() {
