@@ -1,3 +1,4 @@
+import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -5,3 +6,5 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 /** Where the app is built to and run from. */
 export const DIST = resolve(process.env.MEETING_NOTES_DIST || join(ROOT, 'dist'));
+
+export const CACHE = join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'meeting-notes');
