@@ -1,14 +1,14 @@
 // Runs on whatever Node the machine has, so it uses no package and no recent syntax.
 import { spawn, spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { constants } from 'node:os';
+import { constants, homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
-import { CACHE } from './paths.mjs';
 
 const NEEDED = '24.15';
 
 function fetchedNode() {
-  const prefix = join(CACHE, 'node-24');
+  const cache = join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'meeting-notes');
+  const prefix = join(cache, 'node-24');
   const node = join(prefix, process.platform === 'win32' ? 'node.exe' : 'bin/node');
   const unfinished = `${prefix}.unfinished`;
   if (existsSync(node) && !existsSync(unfinished)) return node;
@@ -16,7 +16,7 @@ function fetchedNode() {
   const problem = `Meeting Notes needs Node.js ${NEEDED} or later, and this is ${process.versions.node}.`;
   if (spawnSync('micromamba', ['--version']).status === 0) {
     console.error(`${problem} Fetching it once from conda-forge into ${prefix}…`);
-    mkdirSync(CACHE, { recursive: true });
+    mkdirSync(cache, { recursive: true });
     writeFileSync(unfinished, '');
     const from = ['--override-channels', '-c', 'conda-forge', `nodejs>=${NEEDED},<25`];
     const args = ['create', '--yes', '--quiet', '--prefix', prefix, ...from];

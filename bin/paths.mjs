@@ -1,4 +1,3 @@
-import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -6,5 +5,3 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 /** Where the app is built to and run from. */
 export const DIST = resolve(process.env.MEETING_NOTES_DIST || join(ROOT, 'dist'));
-
-export const CACHE = join(process.env.XDG_CACHE_HOME || join(homedir(), '.cache'), 'meeting-notes');
